@@ -1,0 +1,61 @@
+import { extractSizes, listSizeSpellings } from '@/core/search/size';
+import { foldQuery, foldText, splitWords } from '@/core/search/text';
+import type { Spare } from '@/core/spare';
+import { strings } from '@/i18n/strings';
+
+interface SearchDocument {
+  /** The searched fields, with punctuation and symbols intact. */
+  foldedText: string;
+  /** One line per field. Every word and canonical size is preceded by a space. */
+  wordText: string;
+}
+
+const documentCache = new WeakMap<Spare, SearchDocument>();
+
+/** Returns the spares whose name, size, category or location match every term of `query`. */
+export function searchSpares(spares: readonly Spare[], query: string): readonly Spare[] {
+  const foldedQuery = foldQuery(query);
+  if (foldedQuery === '') return spares;
+
+  const { sizes, remainder } = extractSizes(foldedQuery);
+  const sizeTerms = sizes.map((size) => ` ${size.lengths.join('x')}`);
+  const wordPatterns = splitWords(remainder).map(createWordPattern);
+  const hasOnlySymbols = sizeTerms.length === 0 && wordPatterns.length === 0;
+
+  return spares.filter((spare) => {
+    const { foldedText, wordText } = getDocument(spare);
+    if (hasOnlySymbols) return foldedText.includes(foldedQuery);
+    return (
+      sizeTerms.every((term) => wordText.includes(term)) &&
+      wordPatterns.every((pattern) => pattern.test(wordText))
+    );
+  });
+}
+
+/** Matches inside one word ("washer" in "dishwasher") or across words ("cr2032" in "CR 2032"). */
+function createWordPattern(word: string): RegExp {
+  // The decimal point is the only regular expression operator that a word can contain.
+  const characters = Array.from(word, (character) => (character === '.' ? '\\.' : character));
+  return new RegExp(`${characters.join('')}| ${characters.join(' ?')}`);
+}
+
+function getDocument(spare: Spare): SearchDocument {
+  const cached = documentCache.get(spare);
+  if (cached) return cached;
+
+  const fields = [spare.name, spare.sizePart, strings.categories[spare.category], spare.location];
+  const foldedFields = fields.map(foldText);
+  const document = {
+    foldedText: foldedFields.join('\n'),
+    wordText: foldedFields.map(buildWordLine).join('\n'),
+  };
+  documentCache.set(spare, document);
+  return document;
+}
+
+function buildWordLine(foldedField: string): string {
+  const spellings = extractSizes(foldedField).sizes.flatMap((size) =>
+    listSizeSpellings(size.lengths),
+  );
+  return ` ${[...splitWords(foldedField), ...spellings].join(' ')}`;
+}
