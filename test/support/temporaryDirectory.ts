@@ -1,0 +1,19 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const directories = [];
+
+afterAll(() => {
+  for (const directory of directories) rmSync(directory, { recursive: true, force: true });
+});
+
+export function createTemporaryDirectory() {
+  const directory = mkdtempSync(path.join(tmpdir(), 'sparekeep-'));
+  directories.push(directory);
+  return directory;
+}
+
+export function createDatabasePath() {
+  return path.join(createTemporaryDirectory(), 'sparekeep.db');
+}
