@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      html {
+        color-scheme: light dark;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#dae0e5, #050809);
+        font-family: system-ui, sans-serif;
+      }
+      #root {
+        display: flex;
+      }
+      #waiting {
+        position: fixed;
+        inset: 40% 24px auto;
+        text-align: center;
+      }
+      /* A desktop window shows a phone-width column. A narrower one shows the tablet layout. */
+      @media (min-width: 800px) {
+        #root {
+          max-width: 400px;
+          margin: auto;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <p id="waiting" role="status" hidden>
+      Sparekeep is open in another tab. Close that tab to continue here.
+    </p>
+    <div id="root"></div>
+  </body>
+</html>
