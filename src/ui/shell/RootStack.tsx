@@ -1,6 +1,5 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useExportCleanup } from '@/hooks/useExport';
 import { useSnackbarLifecycle } from '@/hooks/useSnackbarLifecycle';
@@ -8,18 +7,12 @@ import { useTodayRefresh } from '@/hooks/useToday';
 import { strings } from '@/i18n/strings';
 
 export function RootStack(): ReactNode {
-  const isMotionReduced = useReducedMotion();
   useTodayRefresh();
   useSnackbarLifecycle();
   useExportCleanup();
 
   return (
-    <Stack
-      screenOptions={{
-        headerBackButtonDisplayMode: 'minimal',
-        animation: isMotionReduced ? 'fade' : 'default',
-      }}
-    >
+    <Stack screenOptions={{ headerBackButtonDisplayMode: 'minimal' }}>
       <Stack.Screen name="(tabs)" options={{ headerShown: false, title: strings.common.appName }} />
       <Stack.Screen name="spare/new" options={{ title: strings.editor.newTitle }} />
       <Stack.Screen name="spare/[id]/index" options={{ title: strings.detail.title }} />
