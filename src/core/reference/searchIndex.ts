@@ -112,12 +112,21 @@ function isCodeName(name: string): boolean {
   return isPartCode(buildKey(name)) || /^(?=.*[A-Z])[A-Z\d/-]{2,}$/.test(name);
 }
 
+// Family keywords repeat for every entry. Only catalog text is cached, so the size is bounded.
+const wordCache = new Map<string, readonly string[]>();
+
+function getWords(text: string): readonly string[] {
+  const words = wordCache.get(text) ?? splitSearchWords(foldText(text));
+  wordCache.set(text, words);
+  return words;
+}
+
 function buildKey(text: string): string {
-  return splitSearchWords(foldText(text)).join('');
+  return getWords(text).join('');
 }
 
 /** "Kenmore 46-9081" gives kenmore, 46, 9081 and 469081. */
 function listWordKeys(text: string): Set<string> {
   const hyphenatedWords = text.match(/\w+(-\w+)+/g) ?? [];
-  return new Set([...splitSearchWords(foldText(text)), ...hyphenatedWords.map(buildKey)]);
+  return new Set([...getWords(text), ...hyphenatedWords.map(buildKey)]);
 }
