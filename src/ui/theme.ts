@@ -30,7 +30,7 @@ export const typography = StyleSheet.create({
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   /** Two items at opposite ends. The second wraps below the first at large text sizes. */
   spread: {

@@ -16,5 +16,6 @@ export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: spacing.sm, paddingVertical: 3, borderRadius: radius.sm },
+  // OK, LOW and OUT share one width, so a stepper tap cannot rewrap the row's name.
+  badge: { minWidth: 48, alignItems: 'center', paddingHorizontal: spacing.sm, paddingVertical: 3, borderRadius: radius.sm },
 });
