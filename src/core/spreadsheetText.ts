@@ -7,7 +7,7 @@ const PRESERVED_NUMBER = /^(?=.{1,11}$)(0|[1-9]\d*)(\.\d*[1-9])?$/;
 /** Text that a spreadsheet evaluates, or converts to another value, on import. */
 const CONVERTED_TEXT: Record<string, RegExp> = {
   formula: /^\s*[=+\-@＝＋－＠]/,
-  number: /^\(?[$€£¥]? ?[.,]?\d[\d.,]*(e[+-]?\d+)? ?[%€]?[)-]?$/i,
+  number: /^\(?[$€£¥]? ?[.,]?\d[\d.,]*( ?e ?[+-]?\d+)? ?[%$€£¥]?[)+-]?$/i,
   mixedFraction: /^\d+ +\d+\/\d+$/,
   numericDate:
     /^(\d{1,2}|(19|[2-9]\d)\d\d) ?[-/] ?\d{1,2}( ?[-/] ?\d{1,4})?([ t]\d+:[\d:]+( ?[ap]m)?)?$/i,

@@ -17,5 +17,11 @@ export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode
 
 const styles = StyleSheet.create({
   // OK, LOW and OUT share one width, so a stepper tap cannot rewrap the row's name.
-  badge: { minWidth: 48, alignItems: 'center', paddingHorizontal: spacing.sm, paddingVertical: 3, borderRadius: radius.sm },
+  badge: {
+    minWidth: 48,
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radius.sm,
+  },
 });
