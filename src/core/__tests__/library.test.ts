@@ -77,6 +77,7 @@ describe('search', () => {
     { name: 'Évier', location: 'Große Küche' },
     { name: 'Key fob', sizePart: 'CR2032', category: 'battery', specNotes: 'unsearched' },
     { name: 'Scale', sizePart: 'CR 2450', location: 'Dad’s shelf' },
+    { name: 'Microwave', sizePart: 'WB02X10733' },
     { name: 'Dishwasher salt', sizePart: '100% (coarse)' },
   ];
 
@@ -98,6 +99,8 @@ describe('search', () => {
     ['cr2450', 'Scale'],
     ['dads', 'Scale'],
     ["dad's", 'Scale'],
+    ['02X10733', 'Microwave'],
+    ['wb 02x10733', 'Microwave'],
     ['washer', 'Dishwasher salt'],
     ['%', 'Dishwasher salt'],
     ['(', 'Dishwasher salt'],

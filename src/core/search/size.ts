@@ -4,6 +4,8 @@ export interface Size {
   /** Two or three lengths, in the order typed. */
   lengths: number[];
   unit: LengthUnit | null;
+  /** The part of the input that was parsed. */
+  text: string;
 }
 
 const NUMBER = String.raw`(?:\d+[ -]+)?\d{1,2}/[1-9]\d?|\d*\.\d+|\d+`;
@@ -26,7 +28,11 @@ export function extractSizes(foldedText: string): { sizes: Size[]; remainder: st
     SIZE,
     (sizeText: string, first: string, second: string, third: string | undefined) => {
       const lengthTexts = third ? [first, second, third] : [first, second];
-      sizes.push({ lengths: lengthTexts.map(parseLength), unit: findUnit(sizeText) });
+      sizes.push({
+        lengths: lengthTexts.map(parseLength),
+        unit: findUnit(sizeText),
+        text: sizeText,
+      });
       return ' ';
     },
   );

@@ -1,4 +1,4 @@
-import { extractSizes, listSizeSpellings } from '@/core/search/size';
+import { extractSizes, listSizeSpellings, type Size } from '@/core/search/size';
 import { foldQuery, foldText, splitWords } from '@/core/search/text';
 import type { Spare } from '@/core/spare';
 import { strings } from '@/i18n/strings';
@@ -18,25 +18,33 @@ export function searchSpares(spares: readonly Spare[], query: string): readonly 
   if (foldedQuery === '') return spares;
 
   const { sizes, remainder } = extractSizes(foldedQuery);
-  const sizeTerms = sizes.map((size) => ` ${size.lengths.join('x')}`);
-  const wordPatterns = splitWords(remainder).map(createWordPattern);
-  const hasOnlySymbols = sizeTerms.length === 0 && wordPatterns.length === 0;
+  const patterns = [
+    ...sizes.map(createSizePattern),
+    ...splitWords(remainder).map(createWordPattern),
+  ];
+  const hasOnlySymbols = patterns.length === 0;
 
   return spares.filter((spare) => {
     const { foldedText, wordText } = getDocument(spare);
     if (hasOnlySymbols) return foldedText.includes(foldedQuery);
-    return (
-      sizeTerms.every((term) => wordText.includes(term)) &&
-      wordPatterns.every((pattern) => pattern.test(wordText))
-    );
+    return patterns.every((pattern) => pattern.test(wordText));
   });
+}
+
+/** Matches a canonical size, or the typed text after a code's letters ("02x10" in "WB02X10"). */
+function createSizePattern({ lengths, text }: Size): RegExp {
+  const typedCode = splitWords(text).join('');
+  return new RegExp(escapeDecimalPoints(` ${lengths.join('x')}|[a-wyz]${typedCode}`));
 }
 
 /** Matches inside one word ("washer" in "dishwasher") or across words ("cr2032" in "CR 2032"). */
 function createWordPattern(word: string): RegExp {
-  // The decimal point is the only regular expression operator that a word can contain.
-  const characters = Array.from(word, (character) => (character === '.' ? '\\.' : character));
-  return new RegExp(`${characters.join('')}| ${characters.join(' ?')}`);
+  return new RegExp(escapeDecimalPoints(`${word}| ${Array.from(word).join(' ?')}`));
+}
+
+/** The decimal point is the only regular expression operator that a word can contain. */
+function escapeDecimalPoints(pattern: string): string {
+  return pattern.replaceAll('.', '\\.');
 }
 
 function getDocument(spare: Spare): SearchDocument {
