@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '@/i18n/strings';
@@ -22,7 +22,10 @@ export default function TabsLayout(): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
-  const tabBarHeight = TAB_ICON_AREA_HEIGHT + typography.tab.lineHeight * fontScale + insets.bottom;
+  // iOS does not scale tab labels. It enlarges them on a long press instead.
+  const labelScale = Platform.OS === 'ios' ? 1 : fontScale;
+  const tabBarHeight =
+    TAB_ICON_AREA_HEIGHT + typography.tab.lineHeight * labelScale + insets.bottom;
 
   return (
     <Tabs
