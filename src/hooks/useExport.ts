@@ -11,11 +11,12 @@ import { useStores } from '@/providers/StoresProvider';
 export function useExportActions(): { shareRunList: () => void; exportCsv: () => void } {
   const { sharing } = useServices();
   const { spareStore, overlayStore } = useStores();
-  // Android rejects a second share while a sheet is open.
+  // expo-sharing rejects a second call while its sheet is open. Text sharing must stay unlocked:
+  // on iOS its promise never settles if the user picks a target and then cancels.
   const runExclusiveTask = useExclusiveTask();
 
   function runShare(task: () => Promise<void>, failureMessage: string): void {
-    runExclusiveTask(task).catch(() => {
+    task().catch(() => {
       overlayStore.getState().showSnackbar({ message: failureMessage });
     });
   }
@@ -32,7 +33,7 @@ export function useExportActions(): { shareRunList: () => void; exportCsv: () =>
 
   return {
     shareRunList: () => runShare(shareRunList, strings.export.shareFailed),
-    exportCsv: () => runShare(exportCsv, strings.export.csvFailed),
+    exportCsv: () => runShare(() => runExclusiveTask(exportCsv), strings.export.csvFailed),
   };
 }
 

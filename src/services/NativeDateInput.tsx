@@ -11,6 +11,9 @@ import { Dialog } from '@/ui/components/Dialog';
 import { SelectButton } from '@/ui/components/SelectButton';
 import { usePalette } from '@/ui/theme';
 
+// iOS otherwise offers years with fewer than four digits, which are not valid calendar dates.
+const MINIMUM_DATE = parseISO('1980-01-01');
+
 export function NativeDateInput({
   label,
   value,
@@ -30,6 +33,7 @@ export function NativeDateInput({
       DateTimePickerAndroid.open({
         mode: 'date',
         value: initialDate,
+        minimumDate: MINIMUM_DATE,
         maximumDate,
         onValueChange: (_event, date) => onChange(getLocalDate(date)),
         onError,
@@ -63,6 +67,7 @@ export function NativeDateInput({
             mode="date"
             display="inline"
             value={iosSelection}
+            minimumDate={MINIMUM_DATE}
             maximumDate={maximumDate}
             accentColor={palette.accent}
             onValueChange={(_event, date) => setIosSelection(date)}

@@ -21,6 +21,12 @@ test('Cancel leaves the date blank', async () => {
   expect(screen.getByLabelText('Last replaced: Choose a date')).toBeOnTheScreen();
 });
 
+test('the latest selectable time is the end of today', async () => {
+  const openSpy = jest.spyOn(DateTimePickerAndroid, 'open');
+  await pressControl(/^Last replaced/);
+  expect(openSpy.mock.lastCall[0].maximumDate).toEqual(new Date('2027-06-15T23:59:59.999'));
+});
+
 test('a picker that fails to open is reported', async () => {
   jest
     .spyOn(DateTimePickerAndroid, 'open')

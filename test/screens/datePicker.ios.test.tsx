@@ -32,6 +32,13 @@ test('dismissing the dialog discards the selection', () => {
   expect(screen.getByLabelText('Last replaced: Choose a date')).toBeOnTheScreen();
 });
 
+test('the earliest selectable year has four digits', () => {
+  expect(screen.getByTestId('date-picker')).toHaveProp(
+    'minimumDate',
+    new Date(1980, 0, 1).getTime(),
+  );
+});
+
 test('the latest selectable time is the end of today', () => {
   expect(screen.getByTestId('date-picker')).toHaveProp(
     'maximumDate',

@@ -102,12 +102,20 @@ describe('leaving the editor', () => {
 });
 
 describe('the keyboard', () => {
-  test('pads the screen by at least its overlap', async () => {
+  test('pads a dialog by its overlap', async () => {
+    await renderApp({ url: '/library', spares: [{}] });
+    await pressControl(/Set count of/);
+    emitLayout('dialog', 800);
+    await showKeyboard();
+    expect(screen.getByTestId('dialog')).toHaveStyle({ paddingBottom: 300 });
+  });
+
+  test('pads the screen by its overlap, allowing for the header', async () => {
     await renderEditor();
     emitLayout('screen', 700);
     await showKeyboard();
-    const { paddingBottom } = Object.assign({}, ...screen.getByTestId('screen').props.style);
-    expect(paddingBottom).toBeGreaterThanOrEqual(200);
+    const headerHeight = Platform.select({ ios: 44, android: 56 });
+    expect(screen.getByTestId('screen')).toHaveStyle({ paddingBottom: 200 + headerHeight });
   });
 
   test('scrolls the focused input to the middle of the remaining space', async () => {

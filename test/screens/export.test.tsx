@@ -55,6 +55,14 @@ describe('Share list', () => {
     expect(shareSpy).toHaveBeenCalledWith({ message: '☐ Évier — 10x2.5 — have 0\n☐ AA — have 2' });
   });
 
+  test('still works after a sheet that never reported its result', async () => {
+    await renderExport();
+    shareSpy.mockReturnValueOnce(new Promise(() => undefined));
+    await pressControl('Share list');
+    await pressControl('Share list');
+    expect(shareSpy).toHaveBeenCalledTimes(2);
+  });
+
   test('shows no message when the sheet is dismissed', async () => {
     await renderExport();
     await pressControl('Share list');

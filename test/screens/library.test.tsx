@@ -2,6 +2,7 @@ import { impactAsync } from 'expo-haptics';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as rowActions from '@/ui/library/useRowActions';
 
@@ -86,6 +87,12 @@ describe('Replaced', () => {
     await advanceTime(100);
     expect(screen.queryByTestId('snackbar')).toBeNull();
   });
+});
+
+test('the helper that a swipe calls on the UI thread is compiled as a worklet', async () => {
+  await renderLibrary({});
+  const { slideRow } = getByGestureTestId('row-swipe').handlers.onEnd.__closure;
+  expect(slideRow.__workletHash).toEqual(expect.any(Number));
 });
 
 describe('the stepper', () => {

@@ -42,7 +42,7 @@ export function Dialog({
       onRequestClose={onClose}
       onShow={onShow}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView testID="dialog" behavior="padding" style={styles.scrim}>
         <Card
           onAccessibilityEscape={onClose}
           style={[
