@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { TOUCH_SIZE } from '@/ui/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -19,11 +20,12 @@ export const PressesIgnoredContext = createContext(false);
 /** The base of every control: a role, the minimum size, and pressed and disabled feedback. */
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
   const arePressesIgnored = use(PressesIgnoredContext);
+  const pressHandlers = useDoubleTapGuard(arePressesIgnored ? undefined : onPress);
   return (
     <Pressable
       role="button"
       {...props}
-      onPress={arePressesIgnored ? undefined : onPress}
+      {...pressHandlers}
       style={({ pressed }) => [
         styles.base,
         style,
