@@ -30,6 +30,12 @@ test('a bulb base has a drawing', async ({ app }) => {
   await expect(row.getByRole('img', { name: 'Outline drawing of E12' })).toBeVisible();
 });
 
+test('Add as a spare keeps the variant that was typed', async ({ app }) => {
+  await expandFirstResult(app, 'g24q-3');
+  await app.pressButton('Add as a spare');
+  await expect(app.getField('Size or part')).toHaveValue('G24q-3');
+});
+
 test('a MERV band has no add button', async ({ app }) => {
   await expandFirstResult(app, 'merv 11');
   await expect(app.getButton('Add as a spare')).toBeHidden();

@@ -7,9 +7,9 @@ import { useStores } from '@/providers/StoresProvider';
 import { SpareEditor } from '@/ui/editor/SpareEditor';
 
 export default function NewSpareRoute(): ReactNode {
-  const { referenceId } = useLocalSearchParams<{ referenceId?: string }>();
+  const { referenceId, alias } = useLocalSearchParams<{ referenceId?: string; alias?: string }>();
   const { commands } = useStores();
-  const draft = useSpareDraft(referenceId);
+  const draft = useSpareDraft(referenceId, alias);
 
   async function saveFields(fields: SpareFields): Promise<string> {
     const spare = await commands.addSpare(fields, draft.referenceId);

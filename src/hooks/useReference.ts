@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { parseCatalog } from '@/core/reference/catalog';
-import { buildSpareDraft } from '@/core/reference/draft';
+import { buildSpareDraft, selectVariant } from '@/core/reference/draft';
 import type { ReferenceEntry, ReferenceGroup } from '@/core/reference/entry';
 import { searchReference, type ReferenceResult } from '@/core/reference/search';
 import { buildSearchIndex } from '@/core/reference/searchIndex';
@@ -40,12 +40,15 @@ export function useReferenceSearch(entries: readonly ReferenceEntry[]): Referenc
 }
 
 /** Returns a blank draft if `entryId` is absent, unknown or read-only. */
-export function useSpareDraft(entryId: string | undefined): {
+export function useSpareDraft(
+  entryId: string | undefined,
+  matchedAlias: string | undefined,
+): {
   fields: SpareFields;
   referenceId: string | null;
 } {
   const entry = useReferenceEntries()?.find(({ id }) => id === entryId);
-  const fields = entry && buildSpareDraft(entry);
+  const fields = entry && buildSpareDraft(selectVariant(entry, matchedAlias));
   return fields
     ? { fields, referenceId: entry.id }
     : { fields: DEFAULT_SPARE_FIELDS, referenceId: null };

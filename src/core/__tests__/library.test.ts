@@ -75,7 +75,7 @@ describe('search', () => {
     { name: 'Furnace', sizePart: '16x25x1 MERV 8', category: 'hvac_filter', location: 'Basement' },
     { name: 'Return vent', sizePart: '13 1/2" X 19½"' },
     { name: 'Évier', location: 'Große Küche' },
-    { name: 'Key fob', sizePart: 'CR2032', category: 'battery', specNotes: 'unsearched' },
+    { name: 'Key fob', sizePart: 'CR2032 3V', category: 'battery', specNotes: 'unsearched' },
     { name: 'Scale', sizePart: 'CR 2450', location: 'Dad’s shelf' },
     { name: 'Microwave', sizePart: 'WB02X10733' },
     { name: 'Dishwasher salt', sizePart: '100% (coarse)' },
@@ -101,6 +101,11 @@ describe('search', () => {
     ["dad's", 'Scale'],
     ['02X10733', 'Microwave'],
     ['wb 02x10733', 'Microwave'],
+    ['batteries', 'Key fob'],
+    ['3 volt', 'Key fob'],
+    ['furnace filters', 'Furnace'],
+    ['1x16x25', 'Furnace'],
+    ['16 by', 'Furnace'],
     ['washer', 'Dishwasher salt'],
     ['%', 'Dishwasher salt'],
     ['(', 'Dishwasher salt'],
@@ -108,7 +113,7 @@ describe('search', () => {
     expect(selectNames(spares, { query })).toEqual([expected]);
   });
 
-  test.each(['_', '\\', '.*', '6x25', '16x25x4', 'furnace attic', 'unsearched'])(
+  test.each(['_', '\\', '.*', '6x25', 'e-25', '16x25x4', 'furnace attic', 'unsearched'])(
     '%j finds nothing',
     (query) => {
       expect(selectNames(spares, { query })).toEqual([]);

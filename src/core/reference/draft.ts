@@ -8,6 +8,20 @@ import {
 } from '@/core/spare';
 import { strings } from '@/i18n/strings';
 
+/** If `alias` extends the title, as G24q-3 extends G24q, it is the more exact part to buy. */
+export function selectVariant(entry: ReferenceEntry, alias: string | undefined): ReferenceEntry {
+  const variants = [...entry.aliases, ...entry.unconfirmedAliases].filter(
+    (name) => name.startsWith(entry.title) && !name.includes(' '),
+  );
+  if (!alias || !variants.includes(alias)) return entry;
+  return {
+    ...entry,
+    title: alias,
+    aliases: entry.aliases.filter((name) => !variants.includes(name)),
+    unconfirmedAliases: entry.unconfirmedAliases.filter((name) => !variants.includes(name)),
+  };
+}
+
 /** Returns the editor's initial fields for `entry`, or null if it is read-only. */
 export function buildSpareDraft(entry: ReferenceEntry): SpareFields | null {
   if (entry.suggestedCategory === null) return null;

@@ -8,6 +8,8 @@ export interface Match {
   score: number;
   /** A whole code or size, which identifies the entry whatever else the query contains. */
   isIdentifier: boolean;
+  /** The code is only part of a name, as 255649 is of 255649-102. */
+  isPartOfName?: boolean;
   alias: string | null;
 }
 export type MatchByEntry = Map<ReferenceEntry, Match>;
@@ -17,7 +19,7 @@ export const MATCH_BY_KIND: Record<MatchKind, Omit<Match, 'alias'>> = {
   appliance: { score: 110, isIdentifier: false },
   titleCode: { score: 100, isIdentifier: true },
   aliasCode: { score: 98, isIdentifier: true },
-  embeddedCode: { score: 85, isIdentifier: true },
+  embeddedCode: { score: 85, isIdentifier: true, isPartOfName: true },
   commonName: { score: 40, isIdentifier: false },
   titleWord: { score: 22, isIdentifier: false },
   aliasWord: { score: 18, isIdentifier: false },

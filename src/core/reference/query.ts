@@ -1,7 +1,7 @@
 import type { ReferenceGroup } from '@/core/reference/entry';
 import type { SearchIndex } from '@/core/reference/searchIndex';
 import { findNamedGroup, isPartCode, splitSearchWords } from '@/core/reference/tokens';
-import { extractSizes, type Size } from '@/core/search/size';
+import { extractSizes, replaceTrailingSeparator, type Size } from '@/core/search/size';
 
 export interface ReferenceQuery {
   sizes: Size[];
@@ -18,7 +18,8 @@ const PACK_COUNT = /(?<![a-z\d./])\d{1,2}[ -]?(pack|pk|count|ct|pcs|pieces)\b|\b
 const UNSEPARATED_SIZE =
   /(?<![\w./-]|merv )([1-3]\d(?:\.\d+)?)[ -]([1-3]\d(?:\.\d+)?)(?:[ -]([1-6]|0?\.\d+))?(?![\w./-])/;
 
-const TRAILING_SEPARATOR = /(?<=\d)"? ?(x|\*|by)$/;
+// "16/25/1". Two numbers alone would be a fraction.
+const SLASHED_SIZE = /\b([1-3]\d)\/([1-3]\d)\/([1-6])\b/;
 
 /** Each captures the index key inside a longer word. Tried only for words that are not keys. */
 const AFFIX_PATTERNS = [
@@ -30,9 +31,9 @@ const AFFIX_PATTERNS = [
 ];
 
 export function parseReferenceQuery(foldedQuery: string, index: SearchIndex): ReferenceQuery {
-  const text = foldedQuery
+  const text = replaceTrailingSeparator(foldedQuery, 'x')
     .replace(UNSEPARATED_SIZE, (size) => size.replace(/[ -]/g, 'x'))
-    .replace(TRAILING_SEPARATOR, 'x');
+    .replace(SLASHED_SIZE, '$1x$2x$3');
   const { sizes, remainder } = extractSizes(text);
   const words = splitSearchWords(remainder.replace(PACK_COUNT, ' '));
 

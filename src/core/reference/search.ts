@@ -1,5 +1,12 @@
+import { contradictsEntry } from '@/core/reference/contradictions';
 import type { ReferenceEntry } from '@/core/reference/entry';
-import { MATCH_BY_KIND, matchSize, matchTerm, type Match } from '@/core/reference/matches';
+import {
+  MATCH_BY_KIND,
+  matchSize,
+  matchTerm,
+  type Match,
+  type MatchByEntry,
+} from '@/core/reference/matches';
 import { parseReferenceQuery, type ReferenceQuery } from '@/core/reference/query';
 import type { SearchIndex } from '@/core/reference/searchIndex';
 import { isPartCode } from '@/core/reference/tokens';
@@ -39,35 +46,36 @@ export function searchReference(index: SearchIndex, queryText: string): Referenc
 /** Returns the identified entries, and those whose ordinary words match the most terms. */
 function findCandidates(index: SearchIndex, query: ReferenceQuery): Candidate[] {
   const sizeMatches = query.sizes.map((size) => matchSize(index, size));
-  const termMatches = query.terms.map((term) => matchTerm(index, term));
-  const recognizedTerms = [...sizeMatches, ...termMatches].filter((matches) => matches.size > 0);
+  const matchesByTerm = new Map(query.terms.map((term) => [term, matchTerm(index, term)]));
+  const recognizedTerms = [...sizeMatches, ...matchesByTerm.values()].filter(
+    (matches) => matches.size > 0,
+  );
+  const codeMatches = query.terms.filter(isPartCode).map((term) => matchesByTerm.get(term));
+
+  function isEligible({ entry, isIdentified, bestMatch }: Candidate): boolean {
+    if (query.terms.some((term) => contradictsEntry(term, entry, index))) return false;
+    if (isIdentified && !bestMatch.isPartOfName) return true;
+    // If a code or size does not match, the remaining words would suggest the wrong part.
+    const matchesEveryCode = [...sizeMatches, ...codeMatches].every((matches) =>
+      matches?.has(entry),
+    );
+    return matchesEveryCode && isInNamedGroup(entry, query);
+  }
+
   const candidates = index.entries
     .filter((entry) => recognizedTerms.some((matches) => matches.has(entry)))
-    .map((entry) =>
-      buildCandidate(
-        entry,
-        recognizedTerms.flatMap((matches) => matches.get(entry) ?? []),
-      ),
-    )
-    .filter((candidate) => candidate.isIdentified || isInNamedGroup(candidate.entry, query));
-  const identified = candidates.filter((candidate) => candidate.isIdentified);
-
-  // With an unknown code or size, matches on the remaining words would suggest the wrong part.
-  const hasUnknownIdentifier =
-    sizeMatches.some((matches) => matches.size === 0) ||
-    query.terms.some((term, termIndex) => isPartCode(term) && termMatches[termIndex]?.size === 0);
-  if (hasUnknownIdentifier) return identified;
-
-  const requiredMatchCount =
-    identified.length > 0
-      ? recognizedTerms.length
-      : Math.max(...candidates.map((candidate) => candidate.matchCount));
+    .map((entry) => buildCandidate(entry, recognizedTerms))
+    .filter(isEligible);
+  const requiredMatchCount = candidates.some((candidate) => candidate.isIdentified)
+    ? recognizedTerms.length
+    : Math.max(...candidates.map((candidate) => candidate.matchCount));
   return candidates.filter(
     (candidate) => candidate.isIdentified || candidate.matchCount === requiredMatchCount,
   );
 }
 
-function buildCandidate(entry: ReferenceEntry, matches: readonly Match[]): Candidate {
+function buildCandidate(entry: ReferenceEntry, termMatches: readonly MatchByEntry[]): Candidate {
+  const matches = termMatches.flatMap((matchByEntry) => matchByEntry.get(entry) ?? []);
   return {
     entry,
     bestMatch: matches.reduce((best, match) => (match.score > best.score ? match : best)),

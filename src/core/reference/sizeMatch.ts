@@ -61,10 +61,12 @@ function scoreFilterSize(typed: number[], { nominalInches, actualInches }: Entry
   if (nominalInches.some((nominal) => matchesEachSide(typed, nominal, isSameLength))) {
     return NOMINAL_SCORE;
   }
+  const nominal = nominalInches.find((sides) => matchesEachSide(typed, sides, isUndercut));
+  // With no depth, all filters of one nominal face tie, so catalog order puts the 1-inch one first.
+  if (nominal && typed.length < nominal.length) return MEASURED_SCORE;
   if (actualInches && matchesEachSide(typed, actualInches, isWithinMeasuringError)) {
     return MEASURED_SCORE - sumDifferences(typed, actualInches);
   }
-  const nominal = nominalInches.find((sides) => matchesEachSide(typed, sides, isUndercut));
   return nominal ? MEASURED_SCORE - sumDifferences(typed, actualInches ?? nominal) : 0;
 }
 

@@ -24,8 +24,12 @@ const SYNONYMS = new Map([
   ['ii', '2'],
 ]);
 
-/** Joins a number to its unit, so that "9 volt" and "9V" are the same word. */
-const UNIT_REWRITES: [pattern: RegExp, replacement: string][] = [
+/** Turns phrases into one word, so that "9 volt" equals "9V". */
+const PHRASE_REWRITES: [pattern: RegExp, replacement: string][] = [
+  [/^light[ -]bulb/g, 'lightbulb'],
+  [/\bflood[ -]?lights?/g, 'flood'],
+  [/\bno[nt][ -]rechargeable/g, 'nonrechargeable'],
+  [/(\d\/\d)[ -](?=aa)/g, '$1'],
   [/(?<![a-z\d])(\d+)[ -]?(volts?|v)\b/g, '$1v'],
   [/(?<![a-z\d])(\d+)[ -]?(watts?|w)\b/g, '$1w'],
   [/(?<![a-z\d])(\d+)[ -]?((inches|inch|in)\b|"|'')/g, '$1in '],
@@ -38,7 +42,7 @@ const MEASUREMENT = /^[\d./]+(v|w|k|lm|in|mm|mah|ft)$/;
 /** Applied to both indexed text and queries. */
 export function splitSearchWords(foldedText: string): string[] {
   let text = foldedText;
-  for (const [pattern, replacement] of UNIT_REWRITES) text = text.replace(pattern, replacement);
+  for (const [pattern, replacement] of PHRASE_REWRITES) text = text.replace(pattern, replacement);
   return splitWords(text)
     .filter((word) => !STOP_WORDS.has(word))
     .map((word) => SYNONYMS.get(word) ?? word);

@@ -21,6 +21,13 @@ const SIZE = new RegExp(
   'g',
 );
 
+const TRAILING_SEPARATOR = /(?<=\d)"? ?(x|\*|by)$/;
+
+/** Replaces the separator at the end of a size that is still being typed, such as "16 by". */
+export function replaceTrailingSeparator(foldedText: string, replacement: string): string {
+  return foldedText.replace(TRAILING_SEPARATOR, replacement);
+}
+
 /** Splits `foldedText` into the sizes that it contains and the remaining text. */
 export function extractSizes(foldedText: string): { sizes: Size[]; remainder: string } {
   const sizes: Size[] = [];
@@ -39,9 +46,14 @@ export function extractSizes(foldedText: string): { sizes: Size[]; remainder: st
   return { sizes, remainder };
 }
 
-/** Returns the canonical text of a size, with its first two sides in both orders. */
+/** Returns the canonical text of a size, with the sides swapped and with the depth first. */
 export function listSizeSpellings([first, second, ...depth]: readonly number[]): string[] {
-  return [[first, second, ...depth].join('x'), [second, first, ...depth].join('x')];
+  const orders = [
+    [first, second, ...depth],
+    [second, first, ...depth],
+    [...depth, first, second],
+  ];
+  return orders.map((lengths) => lengths.join('x'));
 }
 
 /** Parses "15", "15.5", "3/4" or "15 1/2". */

@@ -1,4 +1,9 @@
-import { extractSizes, listSizeSpellings, type Size } from '@/core/search/size';
+import {
+  extractSizes,
+  listSizeSpellings,
+  replaceTrailingSeparator,
+  type Size,
+} from '@/core/search/size';
 import { foldQuery, foldText, splitWords } from '@/core/search/text';
 import type { Spare } from '@/core/spare';
 import { strings } from '@/i18n/strings';
@@ -10,6 +15,10 @@ interface SearchDocument {
   wordText: string;
 }
 
+// "e-12" and "9 volt" are one term each. Their parts alone would match almost anything.
+const SPACED_CODE = /(?<=^| )([a-z](?=[ -]\d)|\d+(?=[ -]v(olts?)?\b))[ -]/g;
+const WORD_ENDING = /(?<=[a-z]{3})(ies?|i|y|s)$|(?<=^\d*v)olts?$/;
+
 const documentCache = new WeakMap<Spare, SearchDocument>();
 
 /** Returns the spares whose name, size, category or location match every term of `query`. */
@@ -20,7 +29,7 @@ export function searchSpares(spares: readonly Spare[], query: string): readonly 
   const { sizes, remainder } = extractSizes(foldedQuery);
   const patterns = [
     ...sizes.map(createSizePattern),
-    ...splitWords(remainder).map(createWordPattern),
+    ...listQueryStems(remainder).map(createWordPattern),
   ];
   const hasOnlySymbols = patterns.length === 0;
 
@@ -29,6 +38,12 @@ export function searchSpares(spares: readonly Spare[], query: string): readonly 
     if (hasOnlySymbols) return foldedText.includes(foldedQuery);
     return patterns.every((pattern) => pattern.test(wordText));
   });
+}
+
+/** Words match as substrings, so the stem "batter" finds both "battery" and "batteries". */
+function listQueryStems(foldedText: string): string[] {
+  const text = replaceTrailingSeparator(foldedText, '').replace(SPACED_CODE, '$1');
+  return splitWords(text).map((word) => word.replace(WORD_ENDING, ''));
 }
 
 /** Matches a canonical size, or the typed text after a code's letters ("02x10" in "WB02X10"). */

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ReferenceEntry } from '@/core/reference/entry';
 import { listEntryFacts } from '@/core/reference/facts';
+import type { ReferenceResult } from '@/core/reference/search';
 import { strings } from '@/i18n/strings';
 import { Button } from '@/ui/components/Button';
 import { Icon } from '@/ui/components/Icon';
@@ -14,11 +14,14 @@ import { createStylesHook, layout, radius, spacing } from '@/ui/theme';
 
 const copy = strings.reference;
 
-export function EntryDetails({ entry }: { entry: ReferenceEntry }): ReactNode {
+export function EntryDetails({ entry, alias }: ReferenceResult): ReactNode {
   const styles = useStyles();
 
   function openEditor(): void {
-    router.navigate({ pathname: '/spare/new', params: { referenceId: entry.id } });
+    router.navigate({
+      pathname: '/spare/new',
+      params: { referenceId: entry.id, alias: alias ?? undefined },
+    });
   }
 
   return (

@@ -67,7 +67,7 @@ export const ReferenceRow = memo(function ReferenceRow({
       </Touchable>
       {areDetailsMounted && (
         <Collapsible isExpanded={isExpanded} onCollapsed={() => setAreDetailsMounted(false)}>
-          <EntryDetails entry={entry} />
+          <EntryDetails entry={entry} alias={alias} />
         </Collapsible>
       )}
     </Card>
