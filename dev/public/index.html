@@ -22,6 +22,10 @@
       #root {
         display: flex;
       }
+      /* Inactive tabs stay in the page. This keeps the Tab key from reaching their controls. */
+      [aria-hidden='true']:has(button) {
+        visibility: hidden;
+      }
       #waiting {
         position: fixed;
         inset: 40% 24px auto;

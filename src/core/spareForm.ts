@@ -23,6 +23,7 @@ interface DateContext {
   savedDate: CalendarDate | null;
 }
 
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
 const messages = strings.validation;
 
 function createTextSchema(
@@ -56,7 +57,10 @@ function createFormSchema({
   savedDate,
 }: DateContext): v.GenericSchema<SpareFormValues, SpareFields> {
   return v.object({
-    name: v.pipe(createTextSchema(sanitizeLine, SPARE_LIMITS.name), v.nonEmpty(messages.noName)),
+    name: v.pipe(
+      createTextSchema(sanitizeLine, SPARE_LIMITS.name),
+      v.regex(VISIBLE_CHARACTER, messages.noName),
+    ),
     category: v.picklist(CATEGORIES, messages.unknownChoice),
     sizePart: createTextSchema(sanitizeLine, SPARE_LIMITS.sizePart),
     specNotes: createTextSchema(sanitizeText, SPARE_LIMITS.specNotes),

@@ -28,7 +28,7 @@ test('reorder level 100 is rejected', () => {
   });
 });
 
-test.each(['', '   ', '\u0000\n'])('name %j is rejected', (name) => {
+test.each(['', '   ', '\u0000\n', '\u200B'])('name %j is rejected', (name) => {
   expect(parseValues({ name }).errors).toEqual({ name: 'Give this spare a name.' });
 });
 

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/ui/components/Icon';
 import { IconTile } from '@/ui/components/IconTile';
 import { Text } from '@/ui/components/Text';
 import { spacing, type Tone } from '@/ui/theme';
 
-export interface EmptyStateProps {
+// On a shorter screen, the icon would push the first button out of view.
+const MIN_HEIGHT_FOR_ICON = 640;
+
+interface EmptyStateProps {
   icon: IconName;
   tone?: Tone;
   title: string;
@@ -16,9 +19,10 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactNode {
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <IconTile name={icon} tone={tone} size={56} />
+      {height >= MIN_HEIGHT_FOR_ICON && <IconTile name={icon} tone={tone} size={56} />}
       <Text role="heading" variant="heading" style={styles.text}>
         {title}
       </Text>

@@ -13,7 +13,13 @@ export function InputDialog({ field, ...dialogProps }: InputDialogProps): ReactN
   // On Android, autoFocus runs before the modal's window exists and opens no keyboard.
   return (
     <Dialog {...dialogProps} onShow={() => inputRef.current?.focus()}>
-      <TextField ref={inputRef} autoCorrect={false} enterKeyHint="done" {...field} />
+      <TextField
+        ref={inputRef}
+        autoCorrect={false}
+        enterKeyHint="done"
+        submitBehavior="submit"
+        {...field}
+      />
     </Dialog>
   );
 }

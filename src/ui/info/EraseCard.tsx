@@ -27,6 +27,7 @@ function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
   const isConfirmed = foldText(text) === foldText(copy.keyword);
 
   function handleConfirm(): void {
+    if (!isConfirmed) return;
     onClose();
     eraseAllData();
   }
@@ -40,6 +41,7 @@ function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
         value: text,
         autoCapitalize: 'characters',
         onChangeText: setText,
+        onSubmitEditing: handleConfirm,
       }}
       action={{
         label: copy.confirm,
