@@ -22,7 +22,7 @@ const COLUMN_BY_FIELD: Record<DataField, string> = {
 };
 const FIELDS = Object.keys(COLUMN_BY_FIELD) as DataField[];
 const COLUMNS = Object.values(COLUMN_BY_FIELD).join(', ');
-const ALIASED_COLUMNS = FIELDS.map((field) => `${COLUMN_BY_FIELD[field]} AS ${field}`).join(', ');
+const JSON_PROPERTIES = FIELDS.map((field) => `'${field}', ${COLUMN_BY_FIELD[field]}`).join(', ');
 const PLACEHOLDERS = FIELDS.map(() => '?').join(', ');
 
 /** Returns the values of `COLUMNS`, followed by `id`. */
@@ -36,8 +36,10 @@ function listBindValues(spare: Spare): BindValue[] {
 }
 
 export async function selectSpares(connection: SqlConnection): Promise<Spare[]> {
-  const sql = `SELECT id, ${ALIASED_COLUMNS} FROM spares`;
-  const rows = await connection.getAllAsync<SpareRow>(sql, []);
+  // One JSON string crosses from SQLite to JavaScript faster than a value per column per row.
+  const sql = `SELECT json_group_array(json_object('id', id, ${JSON_PROPERTIES})) AS json FROM spares`;
+  const results = await connection.getAllAsync<{ json: string }>(sql, []);
+  const rows = results.flatMap(({ json }) => JSON.parse(json) as SpareRow[]);
   return rows.map((row) => ({
     ...row,
     archived: row.archived === 1,
