@@ -16,7 +16,6 @@
       }
       body {
         overflow: hidden;
-        background: light-dark(#dae0e5, #050809);
         font-family: system-ui, sans-serif;
       }
       #root {
@@ -35,6 +34,7 @@
       @media (min-width: 800px) {
         #root {
           max-width: 400px;
+          outline: 1px solid light-dark(#dae0e5, #2b363d);
           margin: auto;
         }
       }
