@@ -46,6 +46,25 @@ for (const [url, testId] of [
   });
 }
 
+test('the dashboard lists five spares and links to the rest', async ({ app, page }) => {
+  await app.openPage('/', MANY_SPARES);
+  await expect(app.getElements('attention-row')).toHaveCount(5);
+  await app.pressButton('See all 300 on the run list');
+  await expect(page).toHaveURL('/export');
+});
+
+test('Show all reveals history beyond the newest five entries', async ({ app, page }) => {
+  await app.openPage('/spare/a', [{ id: 'a' }]);
+  for (let day = 1; day <= 6; day += 1) {
+    await page.clock.setFixedTime(new Date(`2027-07-0${day}T12:00-07:00`));
+    await app.pressButton('Replaced');
+    await expect(app.getElements('history-row').first()).toContainText(`Jul ${day}, 2027`);
+  }
+  await expect(app.getElements('history-row')).toHaveCount(5);
+  await app.pressButton('Show all 6');
+  await expect(app.getElements('history-row').last()).toContainText('Jul 1, 2027');
+});
+
 test('deleting by swipe asks first', async ({ app }) => {
   await app.openPage('/library', [{}]);
   await app.swipeElement(app.getElements('spare-row'), -180);

@@ -52,6 +52,8 @@ test('the files left by a crash during an upgrade open with every record', async
   const filePath = copyFixture();
   const crashedPath = createDatabasePath();
   const connection = openNodeConnection(filePath);
+  // A small cache forces SQLite to write uncommitted pages to the file.
+  await connection.execAsync('PRAGMA cache_size = 1');
   connection.beforeStatement = (sql) => {
     if (sql === 'COMMIT')
       cpSync(path.dirname(filePath), path.dirname(crashedPath), { recursive: true });
@@ -59,6 +61,7 @@ test('the files left by a crash during an upgrade open with every record', async
   await upgradeSchema(connection, FUTURE_STEPS);
   // node-sqlite3-wasm locks with a directory, whereas a phone releases its lock when the app exits.
   rmSync(`${crashedPath}.lock`, { recursive: true });
+  expect(readFileSync(crashedPath).equals(readFileSync(copyFixture()))).toBe(false);
 
   expect(await readRecords(openNodeConnection(crashedPath))).toMatchObject(expectedVersion1);
 });

@@ -157,6 +157,14 @@ test('deleting a spare deletes its events', async () => {
   expect(dumpTables(connection).events).toEqual([]);
 });
 
+test('erasing empties every table', async () => {
+  const { commands, connection, id } = await openStoresWithSpare();
+  await commands.recordReplacement(id);
+  await commands.saveSettings({ librarySort: 'stock' });
+  await commands.eraseRecords();
+  expect(dumpTables(connection)).toEqual({ spares: [], events: [], settings: [] });
+});
+
 test('an unrecognized saved setting falls back to its default', async () => {
   const { connection, storage } = await openTestStores();
   await storage.writeSettings({ librarySort: 'shuffle', libraryFilter: 'low' });
