@@ -5,7 +5,7 @@ import { CATEGORIES } from '@/core/spare';
 export const REFERENCE_GROUPS = ['filter', 'merv', 'bulb', 'battery'] as const;
 export type ReferenceGroup = (typeof REFERENCE_GROUPS)[number];
 
-export const DRAWING_NAMES = [
+const DRAWING_NAMES = [
   'screwBase',
   'bayonetBase',
   'pinBase',
